@@ -1,0 +1,49 @@
+import { ExpoRoot } from 'expo-router';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { FailureScreen } from './components/FailureScreen';
+import { COLUMN_WIDTH } from './constants/layout';
+import { ThemeContext, useThemeInForce } from './hooks/use-theme';
+import { strings } from './i18n';
+import type { Device } from './platform/device';
+import { useAppStore } from './store/app-store';
+import { launch } from './store/launch';
+
+void preventAutoHideAsync();
+
+const routes = require.context('../app');
+
+export function App({ device }: { device: Device }): ReactNode {
+  const theme = useThemeInForce();
+  const ready = useAppStore((state) => state.runtime !== null);
+  const failure = useAppStore((state) => state.startFailure);
+
+  useLayoutEffect(() => void launch(device), [device]);
+  useEffect(() => {
+    if (ready || failure) hideSplash();
+  }, [ready, failure]);
+
+  return (
+    <ThemeContext value={theme}>
+      <View style={[styles.window, { backgroundColor: theme.background }]}>
+        <View style={styles.column}>
+          <ErrorBoundary fallback={(retry) => <FailureScreen {...strings.crash} onRetry={retry} />}>
+            {failure && (
+              <FailureScreen {...strings.startFailures[failure]} onRetry={() => launch(device)} />
+            )}
+            {ready && <ExpoRoot context={routes} />}
+          </ErrorBoundary>
+        </View>
+      </View>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+});
