@@ -20,8 +20,8 @@ async function inTransaction<Result>(sql: Sql, work: Work<Result>): Promise<Resu
     await sql.exec('COMMIT');
     return result;
   } catch (error) {
-    // On a full disk SQLite has already rolled back, and refuses to do it again.
-    await sql.exec('ROLLBACK').catch(() => {});
+    // Tried twice, as an open transaction would block the next. Both fail if SQLite has rolled back itself.
+    await sql.exec('ROLLBACK').catch(() => sql.exec('ROLLBACK').catch(() => {}));
     throw error;
   }
 }

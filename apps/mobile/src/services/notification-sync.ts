@@ -70,6 +70,8 @@ export function createNotificationSync(
       while (requested) {
         requested = false;
         await runOnce();
+        // The phone may be pocketed at once, so the first retry does not wait.
+        if (failed) await runOnce();
       }
       running = undefined;
     }
