@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { memo, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
@@ -14,7 +14,10 @@ import { launch } from './store/launch';
 
 void preventAutoHideAsync();
 
-const routes = require.context('../app');
+/** ExpoRoot rebuilds every screen when it renders again, which would wipe a form at each change of theme. */
+const Routes = memo(function Routes(): ReactNode {
+  return <ExpoRoot context={require.context('../app')} />;
+});
 
 export function App({ device }: { device: Device }): ReactNode {
   const theme = useThemeInForce();
@@ -34,7 +37,7 @@ export function App({ device }: { device: Device }): ReactNode {
             {failure && (
               <FailureScreen {...strings.startFailures[failure]} onRetry={() => launch(device)} />
             )}
-            {ready && <ExpoRoot context={routes} />}
+            {ready && <Routes />}
           </ErrorBoundary>
         </View>
       </View>
