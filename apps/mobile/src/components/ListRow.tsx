@@ -9,10 +9,8 @@ import { Touchable } from './Touchable';
 interface Props {
   icon: IconName;
   title: string;
-  /** Facts, which are read aloud with the title. Empty ones are left out. */
+  /** Empty ones are left out. */
   details?: string[];
-  /** A line that only explains the title. */
-  hint?: string;
   warning?: string;
   onPress?(): void;
   locked?: boolean;
@@ -23,7 +21,6 @@ export function ListRow({
   icon,
   title,
   details = [],
-  hint = '',
   warning,
   onPress,
   locked,
@@ -36,7 +33,7 @@ export function ListRow({
         <Text variant="label" tone={danger ? 'danger' : 'text'}>
           {title}
         </Text>
-        {[...details, hint].filter(Boolean).map((line, index) => (
+        {details.filter(Boolean).map((line, index) => (
           <Text key={index} variant="caption" tone="secondary">
             {line}
           </Text>
@@ -53,7 +50,7 @@ export function ListRow({
   return (
     <Touchable
       label={[title, ...details, warning].filter(Boolean).join(', ')}
-      accessibilityHint={locked ? strings.refusals.needsPremium : hint}
+      accessibilityHint={locked ? strings.refusals.needsPremium : undefined}
       onPress={onPress}
       style={styles.row}
     >

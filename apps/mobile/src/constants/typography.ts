@@ -16,7 +16,7 @@ export const typography = {
   },
   figure: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 40 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 32 },
-  headline: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
+  headline: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 28 },
   cardTitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },

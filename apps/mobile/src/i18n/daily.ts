@@ -102,7 +102,6 @@ export const dailyStrings = {
     snoozed: (time: string): string => `Snoozed until ${time}`,
     weekdays: 'Weekdays',
     chooseWeekdays: 'Choose weekdays',
-    everyDay: 'Every day',
     noWeekdays: 'No day is chosen, so this one will not ring.',
     add: 'Add another time',
     remove: 'Remove this time',

@@ -20,7 +20,6 @@ export const recordStrings = {
   },
   symptoms: {
     log: 'Log symptoms',
-    prompt: 'How do you feel today?',
     editTitle: 'Edit symptoms',
     condition: 'Condition',
     worst: '1 is very bad',
@@ -57,7 +56,6 @@ export const recordStrings = {
   },
   appointment: {
     add: 'Add appointment',
-    prompt: 'Keep your next visit in view',
     editTitle: 'Edit appointment',
     place: 'Place',
     saved: 'Appointment saved',

@@ -15,7 +15,6 @@ export function HomeLinks(): ReactNode {
       <ListRow
         icon="pulse-outline"
         title={strings.symptoms.log}
-        hint={strings.symptoms.prompt}
         onPress={() => router.navigate('/symptom/new')}
       />
       <AppointmentLink />
@@ -50,7 +49,7 @@ function AppointmentLink(): ReactNode {
         title: strings.home.nextAppointment,
         details: [strings.dates.relativeStamp(next.startsAt, today), next.place],
       }
-    : { title: strings.appointment.add, hint: strings.appointment.prompt };
+    : { title: strings.appointment.add };
   return (
     <ListRow
       icon="medkit-outline"

@@ -29,29 +29,31 @@ function DayTile({ day, isToday }: { day: Day; isToday: boolean }): ReactNode {
     logged: doseOn(treatment, day) !== undefined,
   }));
   return (
-    <Touchable
-      label={strings.home.dayState(strings.dates.heading(day), logged)}
-      onPress={() => openDose(id, day)}
-      style={[styles.tile, logged && styles.logged, isToday && styles.today]}
-    >
-      <Text variant="tiny" tone="secondary">
+    <View style={styles.day}>
+      <Text variant="tiny" aria-hidden centered tone={isToday ? 'strong' : 'secondary'}>
         {strings.weekdays.short[weekdayOf(day)]}
       </Text>
-      <Text variant="label">{dayOfMonth(day)}</Text>
-      <Icon
-        name={logged ? 'checkmark-circle' : 'ellipse-outline'}
-        size={16}
-        tone={logged ? 'strong' : 'secondary'}
-      />
-    </Touchable>
+      <Touchable
+        label={strings.home.dayState(strings.dates.heading(day), logged)}
+        onPress={() => openDose(id, day)}
+        style={[styles.tile, logged && styles.logged, isToday && styles.today]}
+      >
+        <Text variant="label">{dayOfMonth(day)}</Text>
+        <Icon
+          name={logged ? 'checkmark-circle' : 'ellipse-outline'}
+          size={16}
+          tone={logged ? 'strong' : 'secondary'}
+        />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   // Seven 44-point targets leave 3 between each two on a 360 screen.
   strip: { flexDirection: 'row', gap: 3 },
+  day: { flex: 1, gap: 2 },
   tile: {
-    flex: 1,
     alignItems: 'center',
     paddingVertical: space.xs,
     borderWidth: 1,

@@ -90,7 +90,7 @@ export function OnboardingScreen(): ReactNode {
         <ListRow
           icon="notifications-outline"
           title={text.permissionTitle}
-          hint={text.permissionWhy}
+          details={[text.permissionWhy]}
         />
       </ListCard>
       <Button variant="plain" label={strings.common.notNow} onPress={() => finish(false)} />

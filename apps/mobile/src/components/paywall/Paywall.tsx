@@ -30,7 +30,7 @@ export function Paywall({ wanted, tab }: { wanted?: PremiumFeature; tab?: boolea
       key={feature}
       icon={ICONS[feature]}
       title={text.features[feature].title}
-      hint={text.features[feature].body}
+      details={[text.features[feature].body]}
     />
   );
   return (

@@ -82,7 +82,6 @@ export function ReminderCard({ treatmentId, reminder, position }: Props): ReactN
             locked
             icon="calendar-outline"
             title={text.chooseWeekdays}
-            hint={text.everyDay}
             onPress={() => openPaywall('weekdayReminders')}
           />
         </View>

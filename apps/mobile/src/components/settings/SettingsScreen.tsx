@@ -27,7 +27,6 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             icon="share-outline"
             title={strings.export.title}
-            hint={strings.export.subtitle}
             locked={!useAllows('export')}
             onPress={() => router.navigate('/export')}
           />
@@ -110,19 +109,19 @@ function Premium(): ReactNode {
     <Group label={text.badge}>
       <ListCard>
         {isPremium ? (
-          <ListRow icon="sparkles-outline" title={text.title} hint={text.thanks} />
+          <ListRow icon="sparkles-outline" title={text.title} details={[text.thanks]} />
         ) : (
           <ListRow
             icon="sparkles-outline"
             title={text.purchase}
-            hint={text.pitch}
+            details={[text.pitch]}
             onPress={() => router.navigate('/paywall')}
           />
         )}
         <ListRow
           icon="color-palette-outline"
           title={strings.appearance.title}
-          hint={strings.appearance.summary}
+          details={[strings.appearance.summary]}
           locked={!useAllows('appearance')}
           onPress={() => router.navigate('/appearance')}
         />

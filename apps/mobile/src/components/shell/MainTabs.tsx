@@ -24,14 +24,26 @@ export function MainTabs(): ReactNode {
         <TabSlot style={styles.fill} />
       </View>
       <AdBanner />
-      <TabList role="tablist" aria-label={strings.tabs.label} style={styles.bar}>
-        {TABS.map((tab) => (
-          <TabTrigger key={tab.name} name={tab.name} href={tab.href} asChild>
-            <TabButton tab={tab} />
-          </TabTrigger>
-        ))}
+      <TabList asChild>
+        <TabBar>
+          {TABS.map((tab) => (
+            <TabTrigger key={tab.name} name={tab.name} href={tab.href} asChild>
+              <TabButton tab={tab} />
+            </TabTrigger>
+          ))}
+        </TabBar>
       </TabList>
     </Tabs>
+  );
+}
+
+function TabBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View role="navigation">
+      <View role="tablist" aria-label={strings.tabs.label} style={useStyles().bar}>
+        {children}
+      </View>
+    </View>
   );
 }
 
@@ -61,7 +73,7 @@ function TabButton({
 const useStyles = themedStyles((theme) => ({
   tabs: { flex: 1, backgroundColor: theme.card },
   fill: { flex: 1, flexShrink: 1 },
-  bar: { flexWrap: 'wrap', borderTopWidth: 1, borderTopColor: theme.border },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderTopColor: theme.border },
   tab: {
     flexGrow: 1,
     minWidth: 60,

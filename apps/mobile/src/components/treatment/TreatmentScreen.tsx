@@ -129,7 +129,7 @@ function TreatmentActions({ id, access }: LinkedTreatment): ReactNode {
         <ListRow
           icon="archive-outline"
           title={text.archive}
-          {...(isLast ? { hint: strings.refusals.lastTreatment } : { onPress: archive })}
+          {...(isLast ? { details: [strings.refusals.lastTreatment] } : { onPress: archive })}
         />
       )}
     </ListCard>
