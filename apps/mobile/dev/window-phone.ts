@@ -1,12 +1,11 @@
 import {
   checkDay,
-  instantAt,
   mainReminder,
-  momentAt,
   shownTreatment,
+  stampChoice,
   type NotificationResponse,
 } from '@holdwell/core';
-import { insertDoseTakenNow } from '../src/services/doses';
+import { insertDoseOnce } from '../src/db/records';
 import { finishOnboarding, ONBOARDING_DEFAULTS } from '../src/services/onboarding';
 import { editReminder } from '../src/services/reminders';
 import type { Runtime } from '../src/services/runtime';
@@ -42,9 +41,17 @@ function createCalls(
     addDoses: (dates: string[]) =>
       app.write(async (sql, before) => {
         const { zone } = before.moment;
-        for (const date of dates) {
-          const morning = momentAt(instantAt(checkDay(date), '08:00', zone), zone);
-          await insertDoseTakenNow(sql, app.device.newId(), shownTreatment(before)!.id, morning);
+        const treatmentId = shownTreatment(before)!.id;
+        for (const date of dates.map((text) => checkDay(text))) {
+          const takenAt = stampChoice(date, '08:00', zone);
+          await insertDoseOnce(sql, {
+            id: app.device.newId(),
+            treatmentId,
+            date,
+            takenAt,
+            createdAt: takenAt,
+            note: '',
+          });
         }
       }),
     async setReminder(time: string) {

@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { memo, useEffect, useDeferredValue, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { FailureScreen } from './components/FailureScreen';
@@ -25,6 +25,8 @@ export function App({ device }: { device: Device }): ReactNode {
   const failure = useAppStore((state) => state.startFailure);
 
   useLayoutEffect(() => void launch(device), [device]);
+  // The router waits one render, so that it is built while the database opens.
+  const launched = useDeferredValue(true, false);
   useEffect(() => {
     if (ready || failure) hideSplash();
   }, [ready, failure]);
@@ -37,7 +39,7 @@ export function App({ device }: { device: Device }): ReactNode {
             {failure && (
               <FailureScreen {...strings.startFailures[failure]} onRetry={() => launch(device)} />
             )}
-            {ready && <Routes />}
+            {launched && !failure && <Routes />}
           </ErrorBoundary>
         </View>
       </View>

@@ -20,21 +20,27 @@ export type Weekday = (typeof WEEKDAYS)[number];
 /** With this locale Luxon uses its own English names, and asks nothing of Hermes's partial Intl. */
 export const LOCALE = 'en-US';
 
-const onCalendar = (text: string): DateTime =>
-  DateTime.fromISO(text, { zone: 'utc', locale: LOCALE });
+const IN_UTC = { zone: 'utc', locale: LOCALE };
+/** True of every day in UTC. Luxon's own Duration would load Intl at launch. */
+const DAY_MS = 86_400_000;
+
+const onCalendar = (date: Day | Month, daysLater = 0): DateTime =>
+  DateTime.fromMillis(Date.parse(date) + daysLater * DAY_MS, IN_UTC);
 
 export function isDay(text: unknown): text is Day {
   return (
-    typeof text === 'string' && /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && onCalendar(text).isValid
+    typeof text === 'string' &&
+    /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) &&
+    DateTime.fromISO(text, IN_UTC).isValid
   );
 }
 
 export function addDays(day: Day, days: number): Day {
-  return onCalendar(day).plus({ days }).toISODate() as Day;
+  return onCalendar(day, days).toISODate() as Day;
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return onCalendar(to).diff(onCalendar(from)).as('days');
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function weekdayOf(day: Day): Weekday {

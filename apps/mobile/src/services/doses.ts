@@ -6,38 +6,34 @@ import {
   Refusal,
   requireWritable,
   type DoseLog,
-  type Moment,
 } from '@holdwell/core';
 import { findDose, findDoseOnDay, insertDoseOnce } from '../db/records';
 import { deleteRow, insertRow, updateRow } from '../db/rows';
-import type { Sql } from '../platform/device';
 import { existing } from './existing';
-import type { Runtime } from './runtime';
+import type { Change, Runtime } from './runtime';
 import { stopTimer } from './timer';
 
 /** Logs a dose taken now. Null when today already has one. */
-export async function logDose(app: Runtime, treatmentId: string): Promise<DoseLog | null> {
-  const dose = await app.write((sql, before) => {
+export function logDose(app: Runtime, treatmentId: string): Promise<DoseLog | null> {
+  return app.write(doseTakenNow(app, treatmentId));
+}
+
+export function doseTakenNow({ device }: Runtime, treatmentId: string): Change<DoseLog | null> {
+  return async (sql, before, tell) => {
     requireWritable(before, treatmentId);
-    return insertDoseTakenNow(sql, app.device.newId(), treatmentId, before.moment);
-  });
-  if (dose) confirmDose(app, dose);
-  return dose;
-}
-
-export async function insertDoseTakenNow(
-  sql: Sql,
-  id: string,
-  treatmentId: string,
-  { today, stamp }: Moment,
-): Promise<DoseLog | null> {
-  const dose = { id, treatmentId, date: today, takenAt: stamp, note: '', createdAt: stamp };
-  return (await insertDoseOnce(sql, dose)) ? dose : null;
-}
-
-export function confirmDose(app: Runtime, dose: DoseLog): void {
-  app.device.haptics.doseLogged();
-  app.announce({ type: 'doseLogged', dose });
+    const { today, stamp } = before.moment;
+    const dose = {
+      id: device.newId(),
+      treatmentId,
+      date: today,
+      takenAt: stamp,
+      note: '',
+      createdAt: stamp,
+    };
+    if (!(await insertDoseOnce(sql, dose))) return null;
+    tell({ type: 'doseLogged', dose });
+    return dose;
+  };
 }
 
 export interface DoseDraft {

@@ -16,14 +16,12 @@ const LONGEST_TICK_MS = 10 * SECOND_MS;
 /** Brings the timer, the screens and the notifications up to the present. */
 export async function refresh(app: Runtime): Promise<void> {
   try {
-    const justEnded = await app.write(async (sql, { timer, moment }) => {
+    await app.write(async (sql, { timer, moment }, tell) => {
       const settled = settleTimer(timer, moment);
-      if (settled) await updateRow(sql, 'timers', settled.id, settled);
-      return settled !== null && endedRecently(settled, moment.now);
+      if (!settled) return;
+      await updateRow(sql, 'timers', settled.id, settled);
+      if (endedRecently(settled, moment.now)) tell({ type: 'timerEnded' });
     });
-    if (!justEnded) return;
-    app.device.haptics.timerDone();
-    app.announce({ type: 'timerEnded' });
   } catch (error) {
     // Even with storage failing, yesterday's dose must not pass for today's.
     app.showCurrent();
@@ -33,6 +31,7 @@ export async function refresh(app: Runtime): Promise<void> {
 
 /** A refresh after time away, in which the phone may have dropped or shifted its alarms. */
 export function resume(app: Runtime): Promise<void> {
+  app.readZone();
   app.notifications.doubtPending();
   return refresh(app);
 }
@@ -51,7 +50,7 @@ export function watchClock(app: Runtime): void {
       waitForTick(now, zone);
     });
   }
-  waitForTick(clock.now(), clock.zone());
+  waitForTick(clock.now(), app.stored().moment.zone);
 }
 
 function isRefreshDue(app: Runtime, then: number, now: number): boolean {

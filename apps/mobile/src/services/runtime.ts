@@ -6,7 +6,7 @@ import {
   type Snapshot,
   type Stamp,
 } from '@holdwell/core';
-import type { Database } from '../db/database';
+import { prepareDatabase, type Database } from '../db/database';
 import { loadSnapshot } from '../db/snapshot';
 import type { Device, Sql } from '../platform/device';
 import {
@@ -30,6 +30,13 @@ export interface Presenter {
   announce(event: AppEvent): void;
 }
 
+/** `tell` holds an event back until the change has committed. */
+export type Change<Result> = (
+  sql: Sql,
+  before: Snapshot,
+  tell: (event: AppEvent) => void,
+) => Promise<Result>;
+
 /** What every use case is handed. */
 export interface Runtime {
   device: Device;
@@ -39,49 +46,59 @@ export interface Runtime {
   stored(): Snapshot;
   /** Shows the stored state at the present moment, and brings the notifications in line with it. */
   showCurrent(): void;
+  /** Asking the system is slow, so the zone is kept between these calls. */
+  readZone(): void;
   read: Database['read'];
   /** The one write path: the change commits, and only then is it shown. */
-  write<Result>(change: (sql: Sql, before: Snapshot) => Promise<Result>): Promise<Result>;
+  write<Result>(change: Change<Result>): Promise<Result>;
   /** Resolves when no write or notification work is left. */
   idle(): Promise<void>;
 }
 
-export async function createRuntime(
-  device: Device,
-  database: Database,
-  presenter: Presenter,
-): Promise<Runtime> {
-  const lookAtClock = (): Moment => momentAt(device.clock.now(), device.clock.zone());
-  let snapshot = await database.read((sql) => loadSnapshot(sql, lookAtClock()));
+export async function createRuntime(device: Device, presenter: Presenter): Promise<Runtime> {
+  const { clock, haptics, notifier } = device;
+  const database = await prepareDatabase(await device.openDatabase());
+  let zone = clock.zone();
+  let snapshot = await database.read((sql) => loadSnapshot(sql, momentAt(clock.now(), zone)));
   presenter.showSnapshot(snapshot);
 
-  const current = (): Snapshot => ({ ...snapshot, moment: lookAtClock() });
-  const notifications = createNotificationSync(device.notifier, current, presenter.showDelivery);
-  function showCurrent(): void {
-    presenter.showSnapshot(current());
+  const current = (): Snapshot => ({ ...snapshot, moment: momentAt(clock.now(), zone) });
+  const notifications = createNotificationSync(notifier, current, presenter.showDelivery);
+
+  function announce(event: AppEvent): void {
+    presenter.announce(event);
+    if (event.type === 'doseLogged') haptics.doseLogged();
+    if (event.type === 'timerEnded') haptics.timerDone();
+  }
+
+  function show(latest: Snapshot, events: AppEvent[]): void {
+    snapshot = latest;
+    presenter.showSnapshot(latest);
+    events.forEach(announce);
     notifications.request();
   }
 
   return {
     device,
     notifications,
-    announce: presenter.announce,
+    announce,
     stored: () => snapshot,
-    showCurrent,
+    showCurrent: () => show(current(), []),
+    readZone() {
+      zone = clock.zone();
+    },
     read: database.read,
     async write(change) {
+      const events: AppEvent[] = [];
       const { result } = await database.transact(
         async (sql) => {
           const before = current();
+          const result = await change(sql, before, (event) => events.push(event));
           // Read inside the transaction, so that a change which cannot be shown is not kept.
-          return {
-            result: await change(sql, before),
-            after: await loadSnapshot(sql, before.moment),
-          };
+          return { result, after: await loadSnapshot(sql, before.moment) };
         },
-        ({ after }) => (snapshot = after),
+        ({ after }) => show(after, events),
       );
-      showCurrent();
       return result;
     },
     async idle() {

@@ -1,4 +1,4 @@
-import { NewerDatabaseError, prepareDatabase } from '../db/database';
+import { NewerDatabaseError } from '../db/database';
 import type { Device } from '../platform/device';
 import { checkPremium } from './premium';
 import { resume, watchClock } from './refresh';
@@ -9,8 +9,7 @@ export type StartFailure = 'newer' | 'inUse' | 'unreadable';
 
 /** Resolves as soon as the records can be shown. Notifications and Billing catch up behind. */
 export async function startApp(device: Device, presenter: Presenter): Promise<Runtime> {
-  const database = await prepareDatabase(await device.openDatabase());
-  const app = await createRuntime(device, database, presenter);
+  const app = await createRuntime(device, presenter);
 
   const catchUp = async (): Promise<void> => {
     await Promise.all([resume(app), checkPremium(app)]);

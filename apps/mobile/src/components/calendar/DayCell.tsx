@@ -11,18 +11,18 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Mark, MARK_KINDS } from './Mark';
 
-export const GridContext = createContext<{
+export interface GridData {
   treatmentId: string;
   today: Day;
-  marks: MonthMarks | null;
-} | null>(null);
+  marks: MonthMarks;
+}
+
+export const GridContext = createContext<GridData | null>(null);
 
 export function DayCell({ date }: { date?: DateData }): ReactNode {
   const styles = useStyles();
   const grid = use(GridContext);
-  // The grid draws the old month once more before it turns.
-  if (!grid?.marks || !date?.dateString.startsWith(grid.marks.month))
-    return <View style={styles.cell} />;
+  if (!grid || !date) return null;
 
   // The library's timestamp is UTC; only its dateString is the day on screen.
   const day = date.dateString as Day;

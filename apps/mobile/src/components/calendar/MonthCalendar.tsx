@@ -1,5 +1,5 @@
 import { monthOf, rangeOfMonth, type Month } from '@holdwell/core';
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { space } from '../../constants/layout';
@@ -12,23 +12,26 @@ import { Card } from '../Card';
 import { LoadFailure } from '../LoadFailure';
 import { MonthStepper } from '../MonthStepper';
 import { Row } from '../Row';
-import { Text } from '../Text';
-import { DayCell, GridContext } from './DayCell';
+import { LiveText, Text } from '../Text';
+import { DayCell, GridContext, type GridData } from './DayCell';
 import { Mark, MARK_KINDS } from './Mark';
 
 // The library fixes its styles at mount, so it only lays out the grid and our cells hold every colour.
 const BARE_GRID = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
-const Grid = memo(function Grid({ month }: { month: Month }): ReactNode {
+const Grid = memo(function Grid(data: GridData): ReactNode {
   return (
-    <Calendar
-      initialDate={rangeOfMonth(month).from}
-      hideExtraDays
-      customHeader={WeekdayNames}
-      dayComponent={DayCell}
-      theme={BARE_GRID}
-      style={styles.grid}
-    />
+    <GridContext value={data}>
+      <Calendar
+        key={data.marks.month}
+        current={rangeOfMonth(data.marks.month).from}
+        hideExtraDays
+        customHeader={WeekdayNames}
+        dayComponent={DayCell}
+        theme={BARE_GRID}
+        style={styles.grid}
+      />
+    </GridContext>
   );
 });
 
@@ -49,7 +52,6 @@ export function MonthCalendar({ treatmentId }: { treatmentId: string }): ReactNo
   const [month = monthOf(today), setMonth] = useState<Month>();
   const query = useLiveQuery(loadMonthMarks, treatmentId, month);
   const marks = query.status === 'ready' ? query.data : null;
-  const grid = useMemo(() => ({ treatmentId, today, marks }), [treatmentId, today, marks]);
 
   if (query.status === 'failed') return <LoadFailure query={query} />;
   return (
@@ -57,12 +59,12 @@ export function MonthCalendar({ treatmentId }: { treatmentId: string }): ReactNo
       {marks?.anyRecords === 0 && <Banner kind="info" text={strings.calendar.empty} />}
       <Card style={styles.card}>
         <MonthStepper month={month} onChange={setMonth}>
-          <Text variant="cardTitle" centered role="heading" aria-level={2}>
+          <LiveText variant="cardTitle" centered role="heading" aria-level={2}>
             {strings.dates.month(month)}
-          </Text>
+          </LiveText>
         </MonthStepper>
         {/* The grid turns with its marks, so a logged day never shows as empty on the way. */}
-        <GridContext value={grid}>{marks && <Grid month={marks.month} />}</GridContext>
+        {marks && <Grid treatmentId={treatmentId} today={today} marks={marks} />}
         <Row style={styles.legend}>
           {MARK_KINDS.map((kind) => (
             <View key={kind} style={styles.legendEntry}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from '../../hooks/use-app';
 import { useNotificationRouting } from '../../hooks/use-notification-routing';
 import { useTheme } from '../../hooks/use-theme';
+import { useAppStore } from '../../store/app-store';
 import { Questions } from '../Dialog';
 
 const BEHIND_ONBOARDING = [
@@ -22,6 +23,10 @@ const BEHIND_ONBOARDING = [
 ];
 
 export function RootStack(): ReactNode {
+  return useAppStore(({ runtime }) => runtime !== null) && <Screens />;
+}
+
+function Screens(): ReactNode {
   const { background } = useTheme();
   const onboarded = useSnapshot(({ settings }) => settings.disclaimerAcceptedAt !== null);
   useNotificationRouting();

@@ -1,53 +1,22 @@
-import { SECOND_MS } from '@holdwell/core';
-import { useEffect, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
-import { useTheme } from '../../hooks/use-theme';
+import type { Progress } from './RingArc';
 
 const SIZE = 264;
-const STROKE = 16;
-const RADIUS = (SIZE - STROKE) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+// The countdown is drawn first, and does not wait for Reanimated to start.
+const RingArc = lazy(() => import('./RingArc'));
 
-interface Props {
-  secondsLeft: number;
-  totalSeconds: number;
-  children: ReactNode;
-}
-
-export function ProgressRing({ secondsLeft, totalSeconds, children }: Props): ReactNode {
-  const theme = useTheme();
-  const unfilled = useSharedValue(secondsLeft / totalSeconds);
-
-  // Each second sets the next target, so the ring catches up after any time in the background.
-  useEffect(() => {
-    const inOneSecond = Math.max(secondsLeft - 1, 0) / totalSeconds;
-    unfilled.set(withTiming(inOneSecond, { duration: SECOND_MS, easing: Easing.linear }));
-  }, [secondsLeft, totalSeconds, unfilled]);
-  const arc = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * unfilled.get() }));
-
+export function ProgressRing({
+  children,
+  ...progress
+}: Progress & { children: ReactNode }): ReactNode {
   return (
     <View style={styles.frame}>
       <View aria-hidden style={styles.fromTwelve}>
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...RING} stroke={theme.soft} />
-          <AnimatedCircle
-            {...RING}
-            stroke={theme.accent}
-            strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={arc}
-          />
-        </Svg>
+        <Suspense>
+          <RingArc {...progress} size={SIZE} />
+        </Suspense>
       </View>
       {children}
     </View>
