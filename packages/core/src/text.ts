@@ -57,7 +57,7 @@ export function limitEdit(
   limit: number,
   composing?: boolean,
 ): string {
-  if (fits(after, Math.max(limit, countCharacters(before)))) return after;
+  if (fits(after, limit) || fits(after, countCharacters(before))) return after;
   const { head, typed, tail } = splitEdit(before, after);
   const converting = typed !== '' && head + tail !== before && /[ぁ-ヿ一-鿿]/.test(typed);
   const inComposition = composing ?? (converting || /[ぁ-ゖーａ-ｚ]$/.test(typed));

@@ -7,11 +7,9 @@ import { deleteDose } from '../services/doses';
 import { useAppStore } from '../store/app-store';
 import { attempt, showNotice } from '../store/notice-store';
 import { Button } from './Button';
-import { Text } from './Text';
 
 interface Props {
-  /** Says what Undo is about, on a screen that does not show the dose. */
-  explained?: boolean;
+  label: string;
 }
 
 /** Made for the corner beside a title, far from the buttons that a thumb is heading for. */
@@ -20,7 +18,7 @@ export function UndoDose(props: Props): ReactNode {
   return dose && <UndoButton {...props} dose={dose} />;
 }
 
-function UndoButton({ dose, explained }: Props & { dose: DoseLog }): ReactNode {
+function UndoButton({ dose, label }: Props & { dose: DoseLog }): ReactNode {
   const app = useRuntime();
   const stillAsLogged = useShownTreatment(({ recentDoses }) =>
     recentDoses.some(({ id, takenAt }) => id === dose.id && takenAt === dose.takenAt),
@@ -31,15 +29,5 @@ function UndoButton({ dose, explained }: Props & { dose: DoseLog }): ReactNode {
       showNotice(strings.dose.removed(dose));
     }),
   );
-  if (!stillAsLogged) return null;
-  return (
-    <>
-      {explained && (
-        <Text variant="caption" tone="secondary">
-          {strings.home.doseSaved}
-        </Text>
-      )}
-      <Button variant="outline" label={strings.home.undo} onPress={undo} />
-    </>
-  );
+  return stillAsLogged && <Button variant="outline" label={label} onPress={undo} />;
 }

@@ -37,7 +37,7 @@ export const generalStrings = {
     atLimit: 'Limit reached',
     overLimit: (excess: number): string => `${excess} over the limit`,
     longerNotes: 'Write more with Premium',
-    seeAbove: 'Something above needs a change first.',
+    seeAbove: 'Check the marked field above.',
     discardTitle: 'Discard changes?',
     discardBody: 'What you entered here has not been saved.',
     discard: 'Discard',

@@ -1,11 +1,4 @@
-import {
-  momentAt,
-  type Day,
-  type DoseLog,
-  type Moment,
-  type Snapshot,
-  type Stamp,
-} from '@holdwell/core';
+import { momentAt, type Day, type DoseLog, type Snapshot, type Stamp } from '@holdwell/core';
 import { prepareDatabase, type Database } from '../db/database';
 import { loadSnapshot } from '../db/snapshot';
 import type { Device, Sql } from '../platform/device';

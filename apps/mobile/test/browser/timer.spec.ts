@@ -17,7 +17,7 @@ test('check 3: a timer rings once while the app is closed, and its notification 
   await app.kill();
   await page.clock.fastForward(65_000);
   await app.open();
-  await expect(app.text('Timer done at 07:01')).toBeVisible();
+  await expect(app.text('Timer completed at 07:01')).toBeVisible();
   expect(await app.phone.tray()).toMatchObject([{ kind: 'timer' }]);
   await app.tap('The wait is over');
   await expect(app.text('Done')).toBeVisible();

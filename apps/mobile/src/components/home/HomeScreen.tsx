@@ -20,7 +20,7 @@ export function HomeScreen(): ReactNode {
       tab
       title={strings.home.title}
       subtitle={strings.dates.heading(useToday())}
-      besideTitle={<UndoDose />}
+      besideTitle={<UndoDose label={strings.home.undo} />}
     >
       <TreatmentSelector />
       <WeekStrip />

@@ -44,7 +44,7 @@ export function TimerScreen(): ReactNode {
   const { durationSec, endsAt } = timer;
   const running = secondsLeft > 0;
   return (
-    <Screen title={strings.timer.title} besideTitle={<UndoDose explained />}>
+    <Screen title={strings.timer.title} besideTitle={<UndoDose label={strings.timer.undoDose} />}>
       <View style={styles.stage}>
         <ProgressRing key={endsAt} secondsLeft={secondsLeft} totalSeconds={durationSec}>
           {!running && <Icon name="checkmark" size={44} />}
