@@ -1,3 +1,6 @@
+// Expo's dev server calls this on every reload, and Node 20 lacks it.
+require('promise.withresolvers/auto');
+
 const config = require('../metro.config');
 
 // In a browser, expo-sqlite runs on WebAssembly.
