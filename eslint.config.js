@@ -27,6 +27,10 @@ module.exports = defineConfig([
       'jsx-a11y/aria-role': 'error',
     },
   },
+  {
+    files: [...TESTS, 'apps/mobile/test/**'],
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: SHIPPED,

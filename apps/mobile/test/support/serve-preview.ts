@@ -1,11 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import path from 'node:path';
 import sirv from 'sirv';
 
-/** Serves the built preview on a free loopback port. */
+/** Serves the built preview on a free loopback port. Run it from the repository's root. */
 export async function servePreview() {
-  const site = sirv(path.join(__dirname, '../../../../dist/preview'), { single: true, etag: true });
+  const site = sirv('dist/preview', { single: true, etag: true });
   const server = createServer(site).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return { url: `http://127.0.0.1:${server.address().port}`, close: () => void server.close() };
