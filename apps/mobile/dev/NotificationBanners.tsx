@@ -42,7 +42,9 @@ export function NotificationCard({
   const { buttons } = strings.notifications;
   function press(action: NotificationResponse['action']): void {
     usePanelOpen.setState(false);
-    void browserPhone.act((phone) => phone.press(request.id, action));
+    // The second half of a double tap finds it gone.
+    const stillThere = useTray.getState().tray.some((each) => each.request.id === request.id);
+    if (stillThere) void browserPhone.act((phone) => phone.press(request.id, action));
   }
   return (
     <Card style={styles.card}>

@@ -44,7 +44,7 @@ export function startBrowserPhone(): BrowserPhone {
     useTray.setState({ tray: phone.state.tray });
     return result;
   };
-  setInterval(() => act(() => {}), 250);
+  setInterval(() => act(() => {}), 1000);
 
   const notifier = createMemoryNotifier(phone, (_name, call) => laterTask().then(() => act(call)));
   // The dev panel plays the system's settings.

@@ -21,7 +21,7 @@ export function toExpoRequest(
     content: {
       title: request.title,
       body: request.body,
-      sound: 'default',
+      sound: true,
       // Each platform lists triggers in a shape of its own, so the request carries its own copy.
       data: { request: JSON.stringify(request) },
       interruptionLevel: 'timeSensitive',

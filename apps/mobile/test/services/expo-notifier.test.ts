@@ -63,7 +63,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     await notifier.schedule(request);
     const content = {
       ...text,
-      sound: 'default',
+      sound: true,
       interruptionLevel: 'timeSensitive',
       data: { request: JSON.stringify(request) },
       ...extra,
