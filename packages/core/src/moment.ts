@@ -47,6 +47,11 @@ export function instantAt(day: Day, time: TimeOfDay, zone: string): number {
   return onWallClock(day, time, zone).toMillis();
 }
 
+/** In the hour that a clock change repeats, a phone may ring at either pass. */
+export function lastInstantAt(day: Day, time: TimeOfDay, zone: string): number {
+  return Math.max(...onWallClock(day, time, zone).getPossibleOffsets().map(Number));
+}
+
 export function checkDay(text: string, field: 'date' | 'from' | 'to' = 'date'): Day {
   if (!isDay(text)) throw new Refusal('badDate', field);
   return text;

@@ -5,8 +5,6 @@ import type { Snapshot, TreatmentStatus } from './records';
 import { isAhead, snoozeInForce, timesByWeekday } from './reminders';
 import { writableTreatments } from './tiers';
 
-/** iOS keeps 64 requests. The timer and the test reminder each have one set aside. */
-export const REMINDER_SLOTS = 62;
 const HORIZON_DAYS = 90;
 /** Android may deliver an hour late, and a snooze on its way must not be cancelled. */
 const SNOOZE_KEPT_MS = 120 * MINUTE_MS;
@@ -44,7 +42,6 @@ export function planReminders(snapshot: Snapshot, wording: ReminderWording): Not
       ];
     })
     .sort((a, b) => a.daysAway - b.daysAway)
-    .slice(0, REMINDER_SLOTS)
     .map(({ request }) => request);
 }
 

@@ -1,5 +1,5 @@
 import { addDays, weekdayOf, WEEKDAYS, type Day, type Weekday } from './day';
-import { instantAt, instantOf, type Moment, type Stamp, type TimeOfDay } from './moment';
+import { instantOf, lastInstantAt, type Moment, type Stamp, type TimeOfDay } from './moment';
 import type { Reminder, Settings, Snapshot, Snooze, TreatmentStatus } from './records';
 import { allows, writableTreatments } from './tiers';
 
@@ -60,7 +60,7 @@ export function snoozeInForce(
 }
 
 export function isAhead(day: Day, time: TimeOfDay, { today, zone, now }: Moment): boolean {
-  return day === today ? instantAt(day, time, zone) > now : day > today;
+  return day === today ? lastInstantAt(day, time, zone) > now : day > today;
 }
 
 export interface NextReminder {

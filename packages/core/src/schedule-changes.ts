@@ -2,6 +2,9 @@ import { daysUntilWeekday, type Day } from './day';
 import type { Moment } from './moment';
 import { ringsTheSame, type NotificationRequest } from './notification';
 
+/** iOS keeps 64 requests. The timer and the test reminder each have one set aside. */
+export const REMINDER_SLOTS = 62;
+
 export interface ScheduleChanges {
   /** These would ring wrongly if the app were killed now. Today's come first. */
   cancelFirst: string[];
@@ -11,7 +14,10 @@ export interface ScheduleChanges {
   cancelLater: string[];
 }
 
-/** The difference between what the phone holds and the plan. `mayBeDead` forces a request to be set again. */
+/**
+ * The difference between what the phone holds and as much of the plan as fits.
+ * `mayBeDead` forces a request to be set again.
+ */
 export function scheduleChanges(
   held: NotificationRequest[],
   plan: NotificationRequest[],
@@ -20,16 +26,18 @@ export function scheduleChanges(
 ): ScheduleChanges {
   const unwanted = new Map(held.map((request) => [request.id, request]));
   const set: NotificationRequest[] = [];
+  let freeSlots = REMINDER_SLOTS;
 
   for (const request of plan) {
     const current = unwanted.get(request.id);
     const inPlace = current !== undefined && ringsTheSame(current, request);
-    if (request.trigger.type === 'date' && request.trigger.at <= now) {
-      // Too late to set, but one that is on its way is left to arrive.
-      if (inPlace) unwanted.delete(request.id);
-      continue;
-    }
+    // It is too late to set one that is due, but one that is on its way is left to arrive.
+    const isDue = request.trigger.type === 'date' && request.trigger.at <= now;
+    if (freeSlots === 0 || (isDue && !inPlace)) continue;
+    freeSlots -= 1;
     unwanted.delete(request.id);
+    if (isDue) continue;
+
     // Setting a weekly trigger again is what drops a late delivery for a day that is now logged.
     const mayRingLate = request.setAfter !== undefined && request.setAfter !== current?.setAfter;
     if (!inPlace || mayRingLate || mayBeDead(request)) set.push(request);

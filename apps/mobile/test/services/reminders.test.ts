@@ -101,6 +101,18 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     );
   });
 
+  test('a date whose time has passed takes no place from a later one', async () => {
+    const phone = await onboarded();
+    await phone.addSecondTreatment();
+    for (const day of [18, 19, 20]) {
+      phone.sleepUntil(`2027-01-${day}T09:00`);
+      for (const { id } of phone.snapshot.treatments) await phone.do(logDose, id);
+    }
+    phone.shiftClock(-9 * 86_400_000);
+    await phone.open();
+    expect(phone.os.state.alarms).toHaveLength(62);
+  });
+
   test('the text names the treatment only while two are active, and archiving ends its reminders', async () => {
     const phone = await onboarded();
     const titles = () =>
@@ -165,4 +177,12 @@ test('a launch revives the dead alarms that Android lists after a force-stop', a
   expect(phone.upcoming(7)).toEqual([]);
   await phone.launch();
   expect(phone.upcoming(7)).toEqual(daily('2027-01-11', 7));
+});
+
+test('a dose logged between the two passes of a repeated hour silences the second', async () => {
+  const phone = await TestPhone.onboarded({ zone: 'America/New_York', at: '2027-11-07T01:00' });
+  await phone.editReminder({ type: 'time', time: '01:30' });
+  phone.sleepUntil('2027-11-07T01:31');
+  await phone.do(logDose, phone.treatment.id);
+  expect(phone.upcoming(8)).toEqual(daily('2027-11-08', 7, '01:30'));
 });
