@@ -7,7 +7,8 @@ export const MIGRATIONS: readonly string[] = [
     name TEXT NOT NULL CHECK (name <> ''),
     kind TEXT NOT NULL CHECK (kind IN ('cedar', 'dustMite', 'other')),
     archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
-    createdAt TEXT NOT NULL CHECK (unixepoch(createdAt) IS NOT NULL)
+    createdAt TEXT NOT NULL CHECK (unixepoch(createdAt) IS NOT NULL),
+    totalDays INTEGER NOT NULL DEFAULT 0
   ) STRICT;
 
   CREATE TABLE doses (
@@ -19,6 +20,14 @@ export const MIGRATIONS: readonly string[] = [
     note TEXT NOT NULL,
     UNIQUE (treatmentId, date)
   ) STRICT;
+
+  -- Counting doses at each read would be the one cost that grows with the years.
+  CREATE TRIGGER countDose AFTER INSERT ON doses BEGIN
+    UPDATE treatments SET totalDays = totalDays + 1 WHERE id = NEW.treatmentId;
+  END;
+  CREATE TRIGGER uncountDose AFTER DELETE ON doses BEGIN
+    UPDATE treatments SET totalDays = totalDays - 1 WHERE id = OLD.treatmentId;
+  END;
 
   CREATE TABLE timers (
     position INTEGER PRIMARY KEY,

@@ -43,7 +43,7 @@ const TREATMENTS = `
       SELECT json_group_array(${DOSE_MARK} ORDER BY date) FROM ${OWN_DOSES} AND date >= date(?1, '-6 days')
     )),
     'lastDose', json((SELECT ${DOSE_MARK} FROM ${OWN_DOSES} ORDER BY date DESC LIMIT 1)),
-    'totalDays', (SELECT count(*) FROM ${OWN_DOSES}),
+    'totalDays', totalDays,
     'streakToYesterday', (${STREAK_TO_YESTERDAY})
   ) ORDER BY position) FROM treatments AS t`;
 

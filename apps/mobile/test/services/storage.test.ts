@@ -46,6 +46,7 @@ test('a format 1 database opens whole', async () => {
     treatments: [
       {
         name: 'My treatment',
+        totalDays: 1,
         reminders: [
           { time: '08:00', enabled: true, weekdays: [1, 2, 3, 4, 5, 6] },
           { weekdays: [0] },
