@@ -44,6 +44,16 @@ async function mutedChannels({
 }
 
 export function createExpoNotifier(): Notifier {
+  // The timer must ring while the app is open too.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
   let registration: Promise<void> | undefined;
   /** Android shows its permission prompt only once a channel exists. */
   const registered = (): Promise<void> =>

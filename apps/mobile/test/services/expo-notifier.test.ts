@@ -5,7 +5,8 @@ const { expo, Platform } = vi.hoisted(() => {
   const functions = `
     addNotificationResponseReceivedListener clearLastNotificationResponse getAllScheduledNotificationsAsync
     getExactAlarmPermissionsAsync getLastNotificationResponse getNotificationChannelsAsync getPermissionsAsync
-    requestPermissionsAsync scheduleNotificationAsync setNotificationCategoryAsync setNotificationChannelAsync`;
+    requestPermissionsAsync scheduleNotificationAsync setNotificationCategoryAsync setNotificationChannelAsync
+    setNotificationHandler`;
   return {
     Platform: { OS: 'ios' },
     expo: {
@@ -77,6 +78,14 @@ describe.each(['ios', 'android'])('on %s', (system) => {
       { content: { data: null } },
     ]);
     expect(await notifier.pending()).toEqual([request]);
+  });
+
+  test('a notification shows and sounds while the app is open', async () => {
+    const [[handler]] = expo.setNotificationHandler.mock.calls;
+    expect(await handler.handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
   });
 
   test('buttons, and Android’s channels, exist before permission is asked for', async () => {
