@@ -31,7 +31,6 @@ export async function refresh(app: Runtime): Promise<void> {
 
 /** A refresh after time away, in which the phone may have dropped or shifted its alarms. */
 export function resume(app: Runtime): Promise<void> {
-  app.readZone();
   app.notifications.doubtPending();
   return refresh(app);
 }

@@ -39,8 +39,6 @@ export interface Runtime {
   stored(): Snapshot;
   /** Shows the stored state at the present moment, and brings the notifications in line with it. */
   showCurrent(): void;
-  /** Asking the system is slow, so the zone is kept between these calls. */
-  readZone(): void;
   read: Database['read'];
   /** The one write path: the change commits, and only then is it shown. */
   write<Result>(change: Change<Result>): Promise<Result>;
@@ -51,12 +49,21 @@ export interface Runtime {
 export async function createRuntime(device: Device, presenter: Presenter): Promise<Runtime> {
   const { clock, haptics, notifier } = device;
   const database = await prepareDatabase(await device.openDatabase());
-  let zone = clock.zone();
-  let snapshot = await database.read((sql) => loadSnapshot(sql, momentAt(clock.now(), zone)));
+  let snapshot = await database.read((sql) =>
+    loadSnapshot(sql, momentAt(clock.now(), clock.zone())),
+  );
   presenter.showSnapshot(snapshot);
 
-  const current = (): Snapshot => ({ ...snapshot, moment: momentAt(clock.now(), zone) });
-  const notifications = createNotificationSync(notifier, current, presenter.showDelivery);
+  const current = (zone = clock.zone()): Snapshot => ({
+    ...snapshot,
+    moment: momentAt(clock.now(), zone),
+  });
+  // Asking for the zone is slow, and a reconcile always follows a write that has just asked.
+  const notifications = createNotificationSync(
+    notifier,
+    () => current(snapshot.moment.zone),
+    presenter.showDelivery,
+  );
 
   function announce(event: AppEvent): void {
     presenter.announce(event);
@@ -77,9 +84,6 @@ export async function createRuntime(device: Device, presenter: Presenter): Promi
     announce,
     stored: () => snapshot,
     showCurrent: () => show(current(), []),
-    readZone() {
-      zone = clock.zone();
-    },
     read: database.read,
     async write(change) {
       const events: AppEvent[] = [];

@@ -26,6 +26,14 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     expect(phone.treatment.totalDays).toBe(0);
   });
 
+  test('a press that wakes the app after a flight logs in the new zone', async () => {
+    const phone = await TestPhone.onboarded({ system });
+    phone.sleepUntil('2027-01-12T01:00');
+    phone.flyTo('Europe/Berlin');
+    await phone.press('log');
+    expect(phone.treatment.lastDose.takenAt).toBe('2027-01-11T17:00:00.000+01:00');
+  });
+
   test('last night’s reminder asks which day is meant', async () => {
     const phone = await reminded('22:00');
     phone.sleepUntil('2027-01-12T06:30');
