@@ -49,7 +49,7 @@ export function Screen(props: ScreenProps): ReactNode {
               <RoundButton icon="chevron-back" label={strings.common.back} onPress={onBack} />
             )}
             <View style={styles.titles}>
-              <Text variant={onBack ? 'headline' : 'title'} role="heading">
+              <Text variant={onBack ? 'headline' : 'title'} role="heading" aria-level={1}>
                 {title}
               </Text>
               {subtitle !== undefined && <Text tone="secondary">{subtitle}</Text>}

@@ -67,8 +67,8 @@ for (const seed of SEEDS) {
         await app.phone.onboard();
         await app.phone.setPremium(roll < 0.7);
         await app.open(STARTS[step / stretch - 1]);
-      } else if (roll < 0.04) await page.reload();
-      else if (roll < 0.1 && (await page.evaluate('navigation.canGoBack'))) await page.goBack();
+      } else if (roll < 0.04) await app.reload();
+      else if (roll < 0.1) await app.back();
       else if (roll < 0.14) await page.clock.fastForward(pick(['01:05', '45:00', '09:00:00']));
       else await operateAnyControl();
 
